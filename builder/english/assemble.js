@@ -1,0 +1,53 @@
+import { readTables } from '../content/table.js';
+import { correct } from './corrections.js';
+import { creditVerse } from './credit.js';
+import { EMPTY, MODEL, join } from './credited.js';
+import { keyVerse } from './keys.js';
+import { mainTranslator, matchVerses } from './matching.js';
+import { readPassages } from './passages.js';
+
+export const readEnglishContent = () => ({
+  corrections: readTables('english/corrections', ['verse', 'action', 'at', 'text', 'reason']),
+  passages: readTables('english/passages', ['avestan', 'english', 'reason']),
+});
+
+/** Whose words a verse should borrow: those of its own translator, or else its section's or its book's. */
+const translatorsOf = (verses, own) => {
+  const bookOf = ({ id }) => id.split('.')[0];
+  const commonest = (groupOf) => {
+    const groups = new Map(verses.map((verse) => [groupOf(verse), []]));
+    verses.forEach((verse) => groups.get(groupOf(verse)).push(own.get(verse.id) ?? EMPTY));
+    return new Map([...groups].map(([group, texts]) => [group, mainTranslator(join(texts))]));
+  };
+  const [ofSection, ofBook] = [commonest(({ sectionId }) => sectionId), commonest(bookOf)];
+  return (verse) =>
+    mainTranslator(own.get(verse.id) ?? EMPTY) ??
+    ofSection.get(verse.sectionId) ??
+    ofBook.get(bookOf(verse)) ??
+    MODEL;
+};
+
+/** Each verse's English with its credit, and how it was put together, which the checks read. */
+export const assemble = (printed, verses, content) => {
+  const own = correct(
+    printed,
+    content.corrections,
+    verses.map(({ id }) => id),
+  );
+  const translatorOf = translatorsOf(verses, own);
+  const keyed = verses.map((verse) => ({
+    id: verse.id,
+    sectionId: verse.sectionId,
+    translator: translatorOf(verse),
+    ...keyVerse(verse),
+  }));
+  const keyedById = new Map(keyed.map((verse) => [verse.id, verse]));
+  const formulas = readPassages(content.passages, keyedById, own);
+  const drafts = matchVerses(keyed, own, formulas).map((result, index) => ({
+    ...keyed[index],
+    ...result,
+    fields: creditVerse(result.english, own.get(keyed[index].id) ?? EMPTY),
+  }));
+  const strays = [...own].filter(([id, { text }]) => text && !keyedById.has(id)).map(([id]) => id);
+  return { drafts, formulas, strays };
+};
