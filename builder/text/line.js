@@ -21,7 +21,7 @@ const joinLetters = (text) =>
     .replaceAll('ā \u030A ', 'ā\u030A')
     .replaceAll('ā \u030A', 'ā\u030A')
     .replace(STRAY_RING, '')
-    .replaceAll('x v ', 'xᵛ')
+    .replace(/x v |xv/g, 'xᵛ')
     .replace(/(?<=[\p{L}\p{M}]) ?(\.|-)(?=\p{L})/gu, (_, sign) => (sign === '.' ? '.' : ''))
     .normalize('NFC')
     .replace(FOREIGN_LETTER, (letter) => LETTER_SUBSTITUTES[letter]);

@@ -50,7 +50,7 @@ export const readParagraphs = (source, textIds, file) => {
   };
 
   const addUnlabelled = (text, where) => {
-    if (isInterlinear()) return;
+    if (isInterlinear() && !RUN_ON_WORDS.test(text)) return;
     const cues = cuesIn(text, where);
     const previous = paragraph?.lines.findLast(({ label }) => label);
     if (cues.length > 0) (paragraph?.lines ?? waitingCues).push(...cues);

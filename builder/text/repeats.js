@@ -4,6 +4,7 @@ import { saidTimes } from './rubrics.js';
 
 // Copies differ from their original in spelling, so words are compared loosely and most must agree.
 const LEAST_AGREEMENT = 0.75;
+const LONG_PRAYER_WORDS = 60;
 
 const looseWords = (lines) =>
   lines.flatMap(({ words }) =>
@@ -52,7 +53,7 @@ const noteCopies = (copies, kept) => {
   const stated = [...original, ...copies].findLast((line) => line.times)?.times;
   const count = stated ?? new Set(copies.map(copyOf)).size + 1;
   original.forEach((line) => (line.times = null));
-  kept.at(-1).notes.push(scopeOf(original, kept.at(-original.length - 1)) + saidTimes(count));
+  Object.assign(kept.at(-1), { times: count, scope: scopeOf(original, kept.at(-original.length - 1)) });
 };
 
 /** Splits `items` wherever `together` is false for two neighbours. */
@@ -90,7 +91,39 @@ const dropEqualLines = (lines) =>
     return { ...run[0], closes: run.at(-1).closes, times: run.length > 1 ? run.length : run[0].times };
   });
 
+const sameVerse = (a, b) => a.sectionId === b.sectionId && a.number === b.number;
+
+const sameQuotation = (a, b) => sameVerse(a, b) && a.quotation !== '' && a.quotation === b.quotation;
+
+const keyOf = (lines) => looseWords(lines).join(' ');
+
+/** A prayer said three times and then four times more is said seven times, unless the speaker changes. */
+const addUpQuotations = (lines) =>
+  runsOf(
+    runsOf(lines, sameQuotation),
+    (a, b) => a[0].quotation && sameVerse(a[0], b[0]) && b[0].notes.length === 0 && keyOf(a) === keyOf(b),
+  ).flatMap(([first, ...others]) => {
+    if (others.length === 0) return first;
+    const times = [first, ...others].reduce((sum, quotation) => sum + (quotation.at(-1).times ?? 1), 0);
+    return first.with(-1, { ...first.at(-1), times });
+  });
+
+/** A long run of quoted prayers that a verse prescribes again and again is shown the first time only. */
+const dropRecurringPrayers = (verse) => {
+  const kept = [];
+  const shown = new Set();
+  for (const run of runsOf(verse, (a, b) => Boolean(a.quotation) === Boolean(b.quotation))) {
+    const isLong = run[0].quotation !== '' && looseWords(run).length >= LONG_PRAYER_WORDS;
+    if (isLong && shown.has(keyOf(run))) kept.at(-1).notes.push('the same prayers follow');
+    else kept.push(...run);
+    if (isLong) shown.add(keyOf(run));
+  }
+  return kept;
+};
+
 export const foldRepeats = (lines) =>
-  dropEqualLines(dropLabelledCopies(lines)).map((line) =>
-    line.times > 1 ? { ...line, notes: [...line.notes, saidTimes(line.times)] } : line,
-  );
+  runsOf(addUpQuotations(dropEqualLines(dropLabelledCopies(lines))), sameVerse)
+    .flatMap(dropRecurringPrayers)
+    .map((line) =>
+      line.times > 1 ? { ...line, notes: [...line.notes, (line.scope ?? '') + saidTimes(line.times)] } : line,
+    );
