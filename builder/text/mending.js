@@ -1,4 +1,4 @@
-// Applies content/text/verses.tsv: verses that the source merges or lacks, and remarks on a verse.
+// Applies content/text/verses.tsv: verses that the source merges or lacks, mislabelled languages, and remarks.
 import BuildError from '../BuildError.js';
 import { lineText, makeVerse, splitVerseId } from './verses.js';
 
@@ -13,6 +13,19 @@ const placeFor = (verses, { verse: id, where }) => {
   if (verses.some((verse) => verse.id === id)) throw new BuildError(where, `${id} is there already`);
   const [sectionId, number] = splitVerseId(id, where);
   return { sectionId, number, index: indexOf(verses, `${sectionId}.${number - 1}`, where) + 1 };
+};
+
+/** The words `value` are in this language whatever their line's label says. */
+const markAs = (language) => (verses, row) => {
+  const forms = row.value.split(' ');
+  const words = verses[indexOf(verses, row.verse, row.where)].lines.flatMap((line) => line.words);
+  const start = words.findIndex((_, at) =>
+    forms.every(
+      (form, offset) => words[at + offset]?.form === form && words[at + offset].language !== language,
+    ),
+  );
+  if (start < 0) throw new BuildError(row.where, `${row.verse} has no "${row.value}" in another language`);
+  words.slice(start, start + forms.length).forEach((word) => (word.language = language));
 };
 
 const ACTIONS = {
@@ -32,6 +45,9 @@ const ACTIONS = {
     const note = `Restored from ${row.value.replace('.', ' ')}`;
     verses.splice(index, 0, makeVerse(sectionId, number, structuredClone(lines), note));
   },
+
+  avestan: markAs('avestan'),
+  pazand: markAs('pazand'),
 
   note: (verses, row) => {
     verses[indexOf(verses, row.verse, row.where)].note = row.value;
