@@ -1,100 +1,128 @@
 // Completes one verse: its own English, and the English of each passage that the translator cut or left out.
-import { join, paragraphsOf, without } from './credited.js';
+import { MODEL, join, lengthBy, paragraphsOf, slice, without } from './credited.js';
 import { DOTS } from './editions/typography.js';
 import { letterCount } from './keys.js';
 import { expectedLength } from './lengths.js';
-import { shareIn } from './wording.js';
+import { gapsBetween, placeInGaps } from './placing.js';
+import { adds, says, shareIn } from './wording.js';
 
-// Shares of word pairs. A translator words a refrain a little differently each time.
-const PRESENT = 0.55;
-const CUT_FROM = 0.55;
-const REPEATS = 0.85;
+// The share of a whole paragraph's word pairs that must be in a passage for it to be that passage.
+const SAME = 0.8;
+const OPENING_LENGTH = 24;
 
 const isCut = ({ text }) => text.includes(DOTS);
 const textOf = (pieces) => pieces.map(({ text }) => text).join('\n');
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const byStart = (a, b) => a.start - b.start;
 
 /** A borrowed passage leaves behind the marks of the speech in which it stood. */
 const withoutOpenQuotes = (english) => {
   const [opens, closes] = [/(?:^|\s)‘/, /[.,;:!?”]’/].map((mark) => mark.test(english.text));
-  if (opens === closes) return english;
-  return without(english, opens ? /^‘/gm : /’$/g);
+  return opens === closes ? english : without(english, opens ? /^‘/gm : /’$/g);
 };
 
-/** The tiles whose English the verse lacks. */
-const missingTiles = (verse, paragraphs, tiles) => {
-  if (paragraphs.length === 0) return tiles;
-  const whole = paragraphs.filter((paragraph) => !isCut(paragraph));
-  const wholeText = textOf(whole);
-  const isPresent = ({ wordings }) => wordings.some((wording) => shareIn(wording, wholeText) >= PRESENT);
-  const absent = tiles.filter(({ passage }) => !isPresent(passage));
-
-  // Other words for the same Avestan are no sign of a gap: the verse must also have room for the passage.
-  const letters = ({ start, end }) => letterCount(verse.keys.slice(start, end));
-  const isFormula = ({ passage }) => Boolean(passage.where);
-  const isSignalled = ({ start }) => verse.quoted[start] || whole.length < paragraphs.length;
-  const rest = letterCount(verse.keys) - sum(absent.filter(isFormula).map(letters));
-  const hasRoom = (tile) => wholeText.length < expectedLength(rest - letters(tile) / 2, verse.translator);
-  return absent.filter((tile) => isFormula(tile) || (isSignalled(tile) && hasRoom(tile)));
-};
-
-/** The stretches of the verse that `tiles` leave uncovered. */
-const gapsBetween = (tiles, length) =>
-  [0, ...tiles.map(({ end }) => end)]
-    .map((start, index) => ({ start, end: tiles[index]?.start ?? length }))
-    .filter(({ start, end }) => start < end);
-
-/** Shares the verse's own paragraphs out over the gaps, in proportion to their lengths. */
-const placeInGaps = (paragraphs, gaps) => {
-  const words = gaps.flatMap(({ start, end }) => Array(end - start).fill(start));
-  const total = sum(paragraphs.map(({ text }) => text.length));
-  let before = 0;
-  return paragraphs.map((english) => {
-    const middle = (before + english.text.length / 2) / total;
-    before += english.text.length;
-    return { start: words[Math.floor(middle * words.length)] ?? 0, english };
+/** Where a formula is printed whole in paragraphs of its own, those keep their words and take its place. */
+const pinFormulas = (paragraphs, tiles) => {
+  let loose = paragraphs;
+  const pinned = tiles.flatMap((tile) => {
+    const { isFormula, wordings } = tile.passage;
+    for (const wording of isFormula ? wordings : []) {
+      const matching = loose.filter(
+        (paragraph) => !isCut(paragraph) && shareIn(paragraph.text, wording) >= SAME,
+      );
+      const needed = matching.slice(
+        0,
+        matching.findIndex((_, last) => shareIn(wording, textOf(matching.slice(0, last + 1))) >= SAME) + 1,
+      );
+      if (needed.length === 0) continue;
+      const all = wording.includes('\n') ? matching : needed;
+      loose = loose.filter((paragraph) => !all.includes(paragraph));
+      return [{ ...tile, english: join(all, '\n') }];
+    }
+    return [];
   });
+  return { pinned, loose };
+};
+
+/** The tiles whose English `paragraphs` lack. `letters` counts the Avestan that they have to cover. */
+const missingTiles = (verse, paragraphs, tiles, letters) => {
+  if (paragraphs.length === 0) return tiles;
+  const whole = textOf(paragraphs.filter((paragraph) => !isCut(paragraph)));
+  const absent = tiles.filter(({ passage }) => !passage.wordings.some((wording) => says(whole, wording)));
+
+  // Other words for the same Avestan are no sign of a gap. A formula is missing if the Avestan quotes it
+  // or the translator's own words for it are known; another verse, only if this one is too short without it.
+  const isQuoted = ({ start }) => verse.quoted[start];
+  const isKnown = ({ passage }) =>
+    [verse.translator, MODEL].some((author) => lengthBy(passage.english, author) > 0);
+  const formulas = absent.filter((tile) => tile.passage.isFormula && (isQuoted(tile) || isKnown(tile)));
+  const rest = formulas.reduce((left, tile) => left - tile.letters, letters);
+  const hasRoom = (tile) => whole.length < expectedLength(rest - tile.letters / 2, verse.translator);
+  const isWanted = (tile) => (isQuoted(tile) || paragraphs.some(isCut)) && hasRoom(tile);
+  return absent.filter((tile) => (tile.passage.isFormula ? formulas.includes(tile) : isWanted(tile)));
+};
+
+/** What is left of a paragraph once `borrowed` stands in for its cut refrain, which may start mid-way. */
+const withoutRefrain = (paragraph, borrowed) => {
+  const { text } = paragraph;
+  if (!isCut(paragraph)) return shareIn(text, borrowed) >= SAME && !adds(text, borrowed) ? [] : [paragraph];
+  const clauses = [...text.slice(0, text.indexOf(DOTS)).matchAll(/[.,;:] /g)].map(({ index }) => index + 2);
+  const start = [0, ...clauses].find((index) => {
+    const refrain = text.slice(index);
+    return !adds(refrain, borrowed) && (index === 0 || says(borrowed, refrain.slice(0, OPENING_LENGTH)));
+  });
+  if (start === undefined) return [paragraph];
+  return start === 0 ? [] : [slice(paragraph, 0, start - 1)];
+};
+
+/** The part of a verse between its formulas, which other verses may borrow. */
+const coreOf = (verse, gaps, pieces) => {
+  const [start, end] = [gaps[0].start, gaps.at(-1).end];
+  const keys = verse.keys.slice(start, end);
+  const english = join(
+    pieces.filter((piece) => piece.start >= start && piece.start < end).map((piece) => piece.english),
+    '\n',
+  );
+  return { keys, english };
 };
 
 /**
- * Returns the verse's `english`, the tiles `borrowed` for it, the `gaps` left with no English, and its
- * `core`: the part between borrowed openings and closings, which other verses may borrow in turn.
- * `isFormulaStub` tells a cut formula, which goes even if the Avestan shows it in the next verse.
+ * Returns the verse's `english`, the tiles `borrowed` for it, and its `core`. For the checks: the `rest`
+ * of its English with the `restLetters` of Avestan that it has to cover, and `gaps` that have no English.
+ * `isCutFormula` tells a formula cut to dots, which goes even if the Avestan has it in the next verse.
  */
-export const completeVerse = (verse, own, tiles, isFormulaStub) => {
-  const paragraphs = paragraphsOf(own);
-  const borrowed = missingTiles(verse, paragraphs, tiles);
-  const borrowedText = textOf(borrowed.map(({ passage }) => passage.english));
-  const kept = paragraphs.filter((paragraph) =>
-    isCut(paragraph)
-      ? shareIn(paragraph.text, borrowedText) < CUT_FROM && !isFormulaStub(paragraph.text)
-      : shareIn(paragraph.text, borrowedText) < REPEATS,
-  );
+export const completeVerse = (verse, own, tiling, isCutFormula) => {
+  const lettersOf = ({ start, end }) => letterCount(verse.keys.slice(start, end));
+  const lettersOutside = (some) =>
+    some.reduce((left, { letters }) => left - letters, letterCount(verse.keys));
+  const tiles = tiling.map((tile) => ({ ...tile, letters: lettersOf(tile) }));
 
-  const gaps = gapsBetween(borrowed, verse.keys.length);
+  const { pinned, loose } = pinFormulas(paragraphsOf(own), tiles);
+  const unpinned = tiles.filter((tile) => !pinned.some(({ start }) => start === tile.start));
+  const borrowed = missingTiles(verse, loose, unpinned, lettersOutside(pinned)).map((tile) => ({
+    ...tile,
+    english: withoutOpenQuotes(tile.passage.english),
+  }));
+  const borrowedText = textOf(borrowed.map(({ english }) => english));
+  const kept = loose
+    .flatMap((paragraph) => withoutRefrain(paragraph, borrowedText))
+    .filter((paragraph) => !(isCut(paragraph) && isCutFormula(paragraph.text)));
+
+  const covering = [...pinned, ...borrowed].sort(byStart);
+  const gaps = gapsBetween(covering, verse.keys.length);
   const placed = placeInGaps(kept, gaps);
-  const pieces = [
-    ...placed,
-    ...borrowed.map(({ start, passage }) => ({ start, english: withoutOpenQuotes(passage.english) })),
-  ].sort((a, b) => a.start - b.start);
-  const englishOf = (some) =>
-    join(
-      some.map(({ english }) => english),
-      '\n',
-    );
-
+  const pieces = [...placed, ...covering].sort(byStart);
   const unfilled = gaps.filter((gap) => !placed.some(({ start }) => start === gap.start));
-  const [start, end] = [gaps[0]?.start, gaps.at(-1)?.end];
   const isSound = gaps.length > 0 && unfilled.length === 0 && !kept.some(isCut);
-  const core = isSound && {
-    keys: verse.keys.slice(start, end),
-    english: englishOf(pieces.filter((piece) => piece.start >= start && piece.start < end)),
-  };
   return {
-    english: englishOf(pieces),
+    english: join(
+      pieces.map(({ english }) => english),
+      '\n',
+    ),
     borrowed,
+    pinned,
+    core: isSound ? coreOf(verse, gaps, pieces) : null,
+    rest: join(kept, '\n'),
+    restLetters: lettersOutside(covering),
     gaps: unfilled,
-    surplus: gaps.length === 0 && kept.length > 0,
-    core,
   };
 };

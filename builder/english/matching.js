@@ -7,7 +7,7 @@ import { shareIn } from './wording.js';
 // A verse completed in one round lends to others in the next. The third round changes the last few.
 const ROUNDS = 3;
 const FEWEST_WORDS_TO_LEND = 3;
-const STUB_OF_FORMULA = 0.85;
+const CUT_FROM_FORMULA = 0.85;
 
 // What a word costs in a tiling when it is not by the verse's own translator.
 const COST = { otherTranslator: 0.5, model: 2, otherSection: 0.3, otherBook: 0.1 };
@@ -50,11 +50,11 @@ const withWordings = (passages) => {
  */
 export const matchVerses = (verses, own, formulas) => {
   const verdicts = new Map();
-  const isFormulaStub = (text) => {
+  const isCutFormula = (text) => {
     if (!verdicts.has(text)) {
       verdicts.set(
         text,
-        formulas.some(({ english }) => shareIn(text, english.text) >= STUB_OF_FORMULA),
+        formulas.some(({ english }) => shareIn(text, english.text) >= CUT_FROM_FORMULA),
       );
     }
     return verdicts.get(text);
@@ -70,12 +70,7 @@ export const matchVerses = (verses, own, formulas) => {
       .filter((core) => core && core.keys.length >= FEWEST_WORDS_TO_LEND);
     const index = indexPassages(withWordings([...formulas, ...cores]));
     results = verses.map((verse) =>
-      completeVerse(
-        verse,
-        own.get(verse.id) ?? EMPTY,
-        tile(verse.keys, index, costFor(verse)),
-        isFormulaStub,
-      ),
+      completeVerse(verse, own.get(verse.id) ?? EMPTY, tile(verse.keys, index, costFor(verse)), isCutFormula),
     );
   }
   return results;

@@ -30,6 +30,7 @@ export const readPassages = (rows, keyed, own) =>
     return {
       keys: findAvestan(avestan, keyed, where),
       english: trim(expand(english, (id) => own.get(id), where)),
+      isFormula: true,
       where,
     };
   });

@@ -6,7 +6,7 @@ const OPENING_LENGTH = 3;
 const SHORT_PASSAGE = 5;
 
 // A tiling is chosen by cost: above all cover the words, then with few passages, closely spelled.
-const COST = { uncoveredWord: 10, passage: 1, variant: 0.2 };
+const COST = { uncoveredWord: 20, passage: 1, variant: 0.2 };
 
 const opening = (keys, start) => consonants(keys.slice(start, start + 4).join('')).slice(0, OPENING_LENGTH);
 

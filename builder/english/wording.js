@@ -2,15 +2,14 @@
 
 const wordsOf = (text) =>
   text
-    .toLowerCase()
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
-    .match(/[a-z]+/g) ?? [];
+    .match(/[a-z]+/gi) ?? [];
 
 /** Dots cut the text, so no pair spans them. */
 const pairsOf = (text) =>
   text.split('…').flatMap((piece) => {
-    const words = wordsOf(piece);
+    const words = wordsOf(piece.toLowerCase());
     return words.slice(1).map((word, index) => `${words[index]} ${word}`);
   });
 
@@ -22,3 +21,21 @@ export const shareIn = (part, whole) => {
   const found = pairs.filter((pair) => unused.set(pair, (unused.get(pair) ?? 0) - 1).get(pair) >= 0);
   return pairs.length === 0 ? 0 : found.length / pairs.length;
 };
+
+// A translator words a refrain a little differently each time.
+const LEAST_SHARE = 0.55;
+const MOST_NEW_WORDS = 2;
+const SHORTEST_TELLING_WORD = 5;
+
+/** Whether `part` says something that `whole` does not. Other pairs or two new words tell. */
+export const adds = (part, whole) => {
+  if (shareIn(part, whole) < LEAST_SHARE) return true;
+  const known = new Set(wordsOf(whole.toLowerCase()));
+  const fresh = wordsOf(part.toLowerCase()).filter(
+    (word) => word.length >= SHORTEST_TELLING_WORD && !known.has(word),
+  );
+  return fresh.length >= MOST_NEW_WORDS;
+};
+
+/** Whether `text` says most of `wording`. */
+export const says = (text, wording) => shareIn(wording, text) >= LEAST_SHARE;

@@ -21,6 +21,7 @@ const CROSS_REFERENCES = [
   /\d\. Y\. [IVX, ]+[\d-]+\./g,
   /8-1[01],?(?: see verses 2-5\.| (?=\s|$))/g,
   /^The YêNhê hâtãm\.$/gm,
+  /\(Introduction\.\)/g,
 ];
 
 const dropCrossReferences = (text) => CROSS_REFERENCES.reduce((rest, form) => rest.replace(form, ''), text);

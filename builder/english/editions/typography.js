@@ -1,6 +1,6 @@
 export const DOTS = '…';
 
-const oneKindOfDots = (text) => text.replace(/ ?\.(?: ?\.){2,}/g, ` ${DOTS}`).replace(/…(?=\p{L})/gu, '… ');
+const oneKindOfDots = (text) => text.replace(/ ?\.(?: ?\.)+/g, ` ${DOTS}`).replace(/…(?=\p{L})/gu, '… ');
 const oneKindOfDash = (text) => text.replace(/--/g, '—');
 const spaceAfterComma = (text) => text.replace(/([,;])(?=\p{L})/gu, '$1 ');
 
@@ -9,6 +9,7 @@ const curlQuotes = (text) =>
   text
     .replace(/(?<=['"’”]) (?=['"](?:\n|$))|(?<=^') (?=")/gmu, '')
     .replace(/(?<=^|[\s([—])['"‘“]+(?=[\p{L}[(…])/gu, (marks) => marks.replace(/'/g, '‘').replace(/"/g, '“'))
+    .replace(/(?<=^|: )' (?=…)/gm, '‘')
     .replace(/'/g, '’')
     .replace(/"/g, '”');
 
