@@ -1,4 +1,4 @@
-import { readTables } from '../content/table.js';
+import { readTable, readTables } from '../content/table.js';
 import { correct } from './corrections.js';
 import { creditVerse } from './credit.js';
 import { EMPTY, MODEL, join } from './credited.js';
@@ -9,6 +9,8 @@ import { readPassages } from './passages.js';
 export const readEnglishContent = () => ({
   corrections: readTables('english/corrections', ['verse', 'action', 'at', 'text', 'reason']),
   passages: readTables('english/passages', ['avestan', 'english', 'reason']),
+  names: readTable('english/names.tsv', ['name', 'avestan', 'english']),
+  outliers: readTable('english/outliers.tsv', ['verse', 'finding', 'reason']),
 });
 
 /** Whose words a verse should borrow: those of its own translator, or else its section's or its book's. */
@@ -49,5 +51,5 @@ export const assemble = (printed, verses, content) => {
     fields: creditVerse(result.english, own.get(keyed[index].id) ?? EMPTY),
   }));
   const strays = [...own].filter(([id, { text }]) => text && !keyedById.has(id)).map(([id]) => id);
-  return { drafts, formulas, strays };
+  return { drafts, strays };
 };

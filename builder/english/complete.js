@@ -20,26 +20,28 @@ const withoutOpenQuotes = (english) => {
   return opens === closes ? english : without(english, opens ? /^‘/gm : /’$/g);
 };
 
+/** The fewest of `paragraphs` that are `wording` and nothing else, or none. */
+const paragraphsSaying = (wording, paragraphs) => {
+  const parts = paragraphs.filter(
+    (paragraph) => !isCut(paragraph) && shareIn(paragraph.text, wording) >= SAME,
+  );
+  const last = parts.findIndex((_, index) => shareIn(wording, textOf(parts.slice(0, index + 1))) >= SAME);
+  return last >= 0 && wording.includes('\n') ? parts : parts.slice(0, last + 1);
+};
+
 /** Where a formula is printed whole in paragraphs of its own, those keep their words and take its place. */
 const pinFormulas = (paragraphs, tiles) => {
   let loose = paragraphs;
-  const pinned = tiles.flatMap((tile) => {
-    const { isFormula, wordings } = tile.passage;
-    for (const wording of isFormula ? wordings : []) {
-      const matching = loose.filter(
-        (paragraph) => !isCut(paragraph) && shareIn(paragraph.text, wording) >= SAME,
-      );
-      const needed = matching.slice(
-        0,
-        matching.findIndex((_, last) => shareIn(wording, textOf(matching.slice(0, last + 1))) >= SAME) + 1,
-      );
-      if (needed.length === 0) continue;
-      const all = wording.includes('\n') ? matching : needed;
-      loose = loose.filter((paragraph) => !all.includes(paragraph));
-      return [{ ...tile, english: join(all, '\n') }];
-    }
-    return [];
-  });
+  const pinned = tiles
+    .filter(({ passage }) => passage.isFormula)
+    .flatMap((tile) => {
+      const found = tile.passage.wordings
+        .map((wording) => paragraphsSaying(wording, loose))
+        .find(({ length }) => length > 0);
+      if (!found) return [];
+      loose = loose.filter((paragraph) => !found.includes(paragraph));
+      return { ...tile, english: join(found, '\n') };
+    });
   return { pinned, loose };
 };
 
@@ -49,16 +51,18 @@ const missingTiles = (verse, paragraphs, tiles, letters) => {
   const whole = textOf(paragraphs.filter((paragraph) => !isCut(paragraph)));
   const absent = tiles.filter(({ passage }) => !passage.wordings.some((wording) => says(whole, wording)));
 
-  // Other words for the same Avestan are no sign of a gap. A formula is missing if the Avestan quotes it
-  // or the translator's own words for it are known; another verse, only if this one is too short without it.
-  const isQuoted = ({ start }) => verse.quoted[start];
-  const isKnown = ({ passage }) =>
-    [verse.translator, MODEL].some((author) => lengthBy(passage.english, author) > 0);
-  const formulas = absent.filter((tile) => tile.passage.isFormula && (isQuoted(tile) || isKnown(tile)));
-  const rest = formulas.reduce((left, tile) => left - tile.letters, letters);
+  // Other words for the same Avestan are no sign of a gap. A formula is surely missing if the Avestan sets
+  // it off or the translator's own words for it are known. For the rest, the verse must be too short.
+  const isSetOff = ({ start }) => verse.setOff[start];
+  const isBy = (author, { passage }) => passage.isFormula && lengthBy(passage.english, author) > 0;
+  const sure = absent.filter(
+    (tile) => (tile.passage.isFormula && isSetOff(tile)) || isBy(verse.translator, tile),
+  );
+  const rest = sure.reduce((left, tile) => left - tile.letters, letters);
+  const isLikely = (tile) =>
+    tile.passage.isFormula ? isBy(MODEL, tile) : isSetOff(tile) || paragraphs.some(isCut);
   const hasRoom = (tile) => whole.length < expectedLength(rest - tile.letters / 2, verse.translator);
-  const isWanted = (tile) => (isQuoted(tile) || paragraphs.some(isCut)) && hasRoom(tile);
-  return absent.filter((tile) => (tile.passage.isFormula ? formulas.includes(tile) : isWanted(tile)));
+  return absent.filter((tile) => sure.includes(tile) || (isLikely(tile) && hasRoom(tile)));
 };
 
 /** What is left of a paragraph once `borrowed` stands in for its cut refrain, which may start mid-way. */
@@ -87,32 +91,30 @@ const coreOf = (verse, gaps, pieces) => {
 
 /**
  * Returns the verse's `english`, the tiles `borrowed` for it, and its `core`. For the checks: the `rest`
- * of its English with the `restLetters` of Avestan that it has to cover, and `gaps` that have no English.
+ * of its English with the `restKeys` of Avestan that it has to cover, and `gaps` that have no English.
  * `isCutFormula` tells a formula cut to dots, which goes even if the Avestan has it in the next verse.
  */
 export const completeVerse = (verse, own, tiling, isCutFormula) => {
   const lettersOf = ({ start, end }) => letterCount(verse.keys.slice(start, end));
-  const lettersOutside = (some) =>
-    some.reduce((left, { letters }) => left - letters, letterCount(verse.keys));
   const tiles = tiling.map((tile) => ({ ...tile, letters: lettersOf(tile) }));
 
   const { pinned, loose } = pinFormulas(paragraphsOf(own), tiles);
   const unpinned = tiles.filter((tile) => !pinned.some(({ start }) => start === tile.start));
-  const borrowed = missingTiles(verse, loose, unpinned, lettersOutside(pinned)).map((tile) => ({
+  const letters = pinned.reduce((rest, tile) => rest - tile.letters, letterCount(verse.keys));
+  const borrowed = missingTiles(verse, loose, unpinned, letters).map((tile) => ({
     ...tile,
     english: withoutOpenQuotes(tile.passage.english),
   }));
   const borrowedText = textOf(borrowed.map(({ english }) => english));
-  const kept = loose
-    .flatMap((paragraph) => withoutRefrain(paragraph, borrowedText))
-    .filter((paragraph) => !(isCut(paragraph) && isCutFormula(paragraph.text)));
+  const left = loose.flatMap((paragraph) => withoutRefrain(paragraph, borrowedText));
+  const kept = left.filter((paragraph) => !(isCut(paragraph) && isCutFormula(paragraph.text)));
 
   const covering = [...pinned, ...borrowed].sort(byStart);
   const gaps = gapsBetween(covering, verse.keys.length);
   const placed = placeInGaps(kept, gaps);
   const pieces = [...placed, ...covering].sort(byStart);
   const unfilled = gaps.filter((gap) => !placed.some(({ start }) => start === gap.start));
-  const isSound = gaps.length > 0 && unfilled.length === 0 && !kept.some(isCut);
+  const isSound = gaps.length > 0 && unfilled.length === 0 && !left.some(isCut);
   return {
     english: join(
       pieces.map(({ english }) => english),
@@ -122,7 +124,7 @@ export const completeVerse = (verse, own, tiling, isCutFormula) => {
     pinned,
     core: isSound ? coreOf(verse, gaps, pieces) : null,
     rest: join(kept, '\n'),
-    restLetters: lettersOutside(covering),
+    restKeys: gaps.flatMap(({ start, end }) => verse.keys.slice(start, end)),
     gaps: unfilled,
   };
 };

@@ -1,12 +1,11 @@
 import { assemble, readEnglishContent } from './assemble.js';
+import { checkEnglish } from './checks.js';
 import { readEditions } from './editions/index.js';
-import { DOTS } from './editions/typography.js';
 
-/** The same verses, each with `english`, `englishSource` and `englishAlso`. */
+/** The same verses, each with `english`, `englishSource` and `englishAlso`. Throws if a check fails. */
 export const addEnglish = (sources, verses) => {
-  const { drafts } = assemble(readEditions(sources), verses, readEnglishContent());
-  return verses.map((verse, index) => {
-    const { fields } = drafts[index];
-    return { ...verse, ...fields, english: fields.english || DOTS };
-  });
+  const content = readEnglishContent();
+  const assembly = assemble(readEditions(sources), verses, content);
+  checkEnglish(assembly, content);
+  return verses.map((verse, index) => ({ ...verse, ...assembly.drafts[index].fields }));
 };

@@ -14,12 +14,14 @@ export const plainForm = (form) =>
 /** One key for each member of a compound, since the copies join and part them freely. */
 export const keysOf = (text) => plainForm(text).split(/[. ]+/).filter(Boolean);
 
-/** A verse as its keys, and for each whether it stands in a quotation. */
+/** A verse as its keys, and for each whether it is set off from the text as a quotation or as Pazand. */
 export const keyVerse = ({ lines }) => {
   const marked = lines.flatMap(({ words, quoted }) =>
-    words.flatMap(({ form }) => keysOf(form).map((key) => ({ key, quoted }))),
+    words.flatMap(({ form, language }) =>
+      keysOf(form).map((key) => ({ key, setOff: Boolean(quoted) || language === 'pazand' })),
+    ),
   );
-  return { keys: marked.map(({ key }) => key), quoted: marked.map(({ quoted }) => Boolean(quoted)) };
+  return { keys: marked.map(({ key }) => key), setOff: marked.map(({ setOff }) => setOff) };
 };
 
 export const letterCount = (keys) => keys.reduce((sum, key) => sum + key.length, 0);
@@ -40,10 +42,17 @@ const withinEdits = (a, b, edits) => {
   );
 };
 
+const SHORTEST_WORD = 3;
 const LONG_WORD = 7;
 
-/** Whether two keys are one word: a letter apart, or two in a long word whose consonants agree. */
-export const isVariant = (a, b) =>
-  a === b ||
-  (Math.max(a.length, b.length) > 2 && withinEdits(a, b, 1)) ||
-  (Math.max(a.length, b.length) >= LONG_WORD && withinEdits(a, b, 2) && consonants(a) === consonants(b));
+/**
+ * Whether two keys are one word: a letter apart, or two in a long word whose consonants agree.
+ * The first letter must agree, for it alone parts barəšti from jarəšti and "clean" from "unclean".
+ */
+export const isVariant = (a, b) => {
+  const length = Math.max(a.length, b.length);
+  if (a[0] !== b[0] || length < SHORTEST_WORD) return a === b;
+  return (
+    withinEdits(a, b, 1) || (length >= LONG_WORD && withinEdits(a, b, 2) && consonants(a) === consonants(b))
+  );
+};

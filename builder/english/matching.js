@@ -2,10 +2,11 @@
 import { completeVerse } from './complete.js';
 import { AUTHORS, EMPTY, MODEL, lengthBy } from './credited.js';
 import { indexPassages, tile } from './tiling.js';
-import { shareIn } from './wording.js';
+import { says, shareIn } from './wording.js';
 
 // A verse completed in one round lends to others in the next. The third round changes the last few.
 const ROUNDS = 3;
+const CUT_PARAGRAPH = /^.*….*$/gm;
 const FEWEST_WORDS_TO_LEND = 3;
 const CUT_FROM_FORMULA = 0.85;
 
@@ -20,8 +21,9 @@ export const mainTranslator = (english) =>
     .sort((a, b) => lengthBy(english, b) - lengthBy(english, a))
     .at(0);
 
-const costFor = (verse) => (passage) => {
-  if (passage.id === verse.id) return Infinity;
+const costFor = (verse, ownText) => (passage) => {
+  // A twin verse says nothing new, and would hide a refrain that both of them lack.
+  if (passage.id && (passage.id === verse.id || says(ownText, passage.english.text))) return Infinity;
   const { english, keys, id, sectionId } = passage;
   const [own, model] = [verse.translator, MODEL].map(
     (author) => lengthBy(english, author) / english.text.length,
@@ -45,7 +47,7 @@ const withWordings = (passages) => {
 };
 
 /**
- * Completes `verses` ({ id, sectionId, keys, quoted, translator }) from their `own` English, the
+ * Completes `verses` ({ id, sectionId, keys, setOff, translator }) from their `own` English, the
  * `formulas` named in content, and one another. The results are `completeVerse`'s, in the same order.
  */
 export const matchVerses = (verses, own, formulas) => {
@@ -69,9 +71,11 @@ export const matchVerses = (verses, own, formulas) => {
       )
       .filter((core) => core && core.keys.length >= FEWEST_WORDS_TO_LEND);
     const index = indexPassages(withWordings([...formulas, ...cores]));
-    results = verses.map((verse) =>
-      completeVerse(verse, own.get(verse.id) ?? EMPTY, tile(verse.keys, index, costFor(verse)), isCutFormula),
-    );
+    results = verses.map((verse) => {
+      const english = own.get(verse.id) ?? EMPTY;
+      const uncut = english.text.replace(CUT_PARAGRAPH, '');
+      return completeVerse(verse, english, tile(verse.keys, index, costFor(verse, uncut)), isCutFormula);
+    });
   }
   return results;
 };
