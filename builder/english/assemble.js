@@ -1,9 +1,9 @@
 import { readTable, readTables } from '../content/table.js';
 import { correct } from './corrections.js';
 import { creditVerse } from './credit.js';
-import { EMPTY, MODEL, join } from './credited.js';
+import { EMPTY, MODEL, join, mainTranslator } from './credited.js';
 import { keyVerse } from './keys.js';
-import { mainTranslator, matchVerses } from './matching.js';
+import { bookOf, matchVerses } from './matching.js';
 import { readPassages } from './passages.js';
 
 export const readEnglishContent = () => ({
@@ -13,20 +13,12 @@ export const readEnglishContent = () => ({
   outliers: readTable('english/outliers.tsv', ['verse', 'finding', 'reason']),
 });
 
-/** Whose words a verse should borrow: those of its own translator, or else its section's or its book's. */
+/** Whose words a verse should borrow: those of its own translator, or else of its book's. */
 const translatorsOf = (verses, own) => {
-  const bookOf = ({ id }) => id.split('.')[0];
-  const commonest = (groupOf) => {
-    const groups = new Map(verses.map((verse) => [groupOf(verse), []]));
-    verses.forEach((verse) => groups.get(groupOf(verse)).push(own.get(verse.id) ?? EMPTY));
-    return new Map([...groups].map(([group, texts]) => [group, mainTranslator(join(texts))]));
-  };
-  const [ofSection, ofBook] = [commonest(({ sectionId }) => sectionId), commonest(bookOf)];
-  return (verse) =>
-    mainTranslator(own.get(verse.id) ?? EMPTY) ??
-    ofSection.get(verse.sectionId) ??
-    ofBook.get(bookOf(verse)) ??
-    MODEL;
+  const books = new Map(verses.map(({ id }) => [bookOf(id), []]));
+  verses.forEach(({ id }) => books.get(bookOf(id)).push(own.get(id) ?? EMPTY));
+  const ofBook = new Map([...books].map(([book, texts]) => [book, mainTranslator(join(texts))]));
+  return ({ id }) => mainTranslator(own.get(id) ?? EMPTY) ?? ofBook.get(bookOf(id)) ?? MODEL;
 };
 
 /** Each verse's English with its credit, and how it was put together, which the checks read. */

@@ -1,6 +1,5 @@
-import { AUTHORS, MODEL, lengthBy, markModel } from './credited.js';
+import { AUTHORS, MODEL, lengthBy, mainTranslator, markModel } from './credited.js';
 import { tidySpaces } from './editions/typography.js';
-import { mainTranslator } from './matching.js';
 
 /** The fields of a finished verse. It is credited first to the translator of its `own` printed words. */
 export const creditVerse = (english, own) => {

@@ -42,6 +42,12 @@ export const paragraphsOf = (english) =>
 /** How many characters `author` wrote. */
 export const lengthBy = ({ by }, author) => by.split(LETTER_OF[author]).length - 1;
 
+/** The printed translator who wrote most of `english`, if any did. */
+export const mainTranslator = (english) =>
+  AUTHORS.filter((author) => author !== MODEL && lengthBy(english, author) > 0)
+    .sort((a, b) => lengthBy(english, b) - lengthBy(english, a))
+    .at(0);
+
 /** The text, with each model-written stretch between `open` and `close`. No stretch crosses a paragraph. */
 export const markModel = (english, open, close) =>
   paragraphsOf(english)

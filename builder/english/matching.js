@@ -1,6 +1,6 @@
 // Finds the English of refrains, prayers and repeated chapters by their Avestan, over the whole corpus.
 import { completeVerse } from './complete.js';
-import { AUTHORS, EMPTY, MODEL, lengthBy } from './credited.js';
+import { EMPTY, MODEL, lengthBy } from './credited.js';
 import { indexPassages, tile } from './tiling.js';
 import { says, shareIn } from './wording.js';
 
@@ -13,13 +13,7 @@ const CUT_FROM_FORMULA = 0.85;
 // What a word costs in a tiling when it is not by the verse's own translator.
 const COST = { otherTranslator: 0.5, model: 2, otherSection: 0.3, otherBook: 0.1 };
 
-const bookOf = (id) => id.split('.')[0];
-
-/** The printed translator who wrote most of `english`, if any did. */
-export const mainTranslator = (english) =>
-  AUTHORS.filter((author) => author !== MODEL && lengthBy(english, author) > 0)
-    .sort((a, b) => lengthBy(english, b) - lengthBy(english, a))
-    .at(0);
+export const bookOf = (id) => id.split('.')[0];
 
 const costFor = (verse, ownText) => (passage) => {
   // A twin verse says nothing new, and would hide a refrain that both of them lack.

@@ -24,17 +24,18 @@ export const shareIn = (part, whole) => {
 
 // A translator words a refrain a little differently each time.
 const LEAST_SHARE = 0.55;
-const MOST_NEW_WORDS = 2;
+const FEWEST_NEW_WORDS = 2;
 const SHORTEST_TELLING_WORD = 5;
 
-/** Whether `part` says something that `whole` does not. Other pairs or two new words tell. */
+/** Whether `part` says something that `whole` does not. Other pairs, two new words or a new name tell. */
 export const adds = (part, whole) => {
   if (shareIn(part, whole) < LEAST_SHARE) return true;
   const known = new Set(wordsOf(whole.toLowerCase()));
-  const fresh = wordsOf(part.toLowerCase()).filter(
-    (word) => word.length >= SHORTEST_TELLING_WORD && !known.has(word),
+  const [, ...afterFirst] = wordsOf(part);
+  const fresh = afterFirst.filter(
+    (word) => word.length >= SHORTEST_TELLING_WORD && !known.has(word.toLowerCase()),
   );
-  return fresh.length >= MOST_NEW_WORDS;
+  return fresh.length >= FEWEST_NEW_WORDS || fresh.some((word) => /^[A-Z]/.test(word));
 };
 
 /** Whether `text` says most of `wording`. */
