@@ -40,28 +40,40 @@ const separatedVerbs = (words, decisions) =>
     return [{ positions, entryId: verbWord.reading.entryId, sense: verb.sense }];
   });
 
+// A quotation follows the place that it quotes, even where that comes later.
+const precedentsOf = (passages) => {
+  const precedents = new Map();
+  for (const quoted of [false, true]) {
+    for (const { verse, words, keys, own } of passages) {
+      keys.forEach((key, at) => {
+        if (verse.lines[words[at].line].quoted === quoted && !precedents.has(key))
+          precedents.set(key, own.get(at));
+      });
+    }
+  }
+  return precedents;
+};
+
 /**
  * Gives each verse `words`, each with its reading, and `phrases`. A word takes the reading settled for it in
- * its verse, else the one settled where it first stood among the same neighbours, else its form's usual one.
+ * its verse, else the one settled where it first stands among the same neighbours, else its form's usual one.
  */
 export const analyseVerses = (verses, lexicon) => {
-  const precedents = new Map();
-  return verses.map((verse) => {
-    const plainWords = flatWords(verse);
-    const own = decisionsOf(plainWords, lexicon.verseReadings.get(verse.id));
-    const decisions = contextKeys(plainWords).map((key, at) => {
-      if (!precedents.has(key)) precedents.set(key, own.get(at));
-      return own.get(at) ?? precedents.get(key);
-    });
-    const words = plainWords.map((word, at) => ({
+  const passages = verses.map((verse) => {
+    const words = flatWords(verse);
+    const own = decisionsOf(words, lexicon.verseReadings.get(verse.id));
+    return { verse, words, own, keys: contextKeys(words, verse.lines) };
+  });
+  const precedents = precedentsOf(passages);
+
+  return passages.map((passage) => {
+    const decisions = passage.keys.map((key, at) => passage.own.get(at) ?? precedents.get(key));
+    const words = passage.words.map((word, at) => ({
       ...word,
       reading: readingOf(word, decisions[at], lexicon),
     }));
-    return {
-      ...verse,
-      words,
-      phrases: [...findPhrases(words, lexicon.phrases), ...separatedVerbs(words, decisions)],
-    };
+    const phrases = [...findPhrases(words, lexicon.phrases), ...separatedVerbs(words, decisions)];
+    return { ...passage.verse, words, phrases };
   });
 };
 

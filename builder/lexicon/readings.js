@@ -29,13 +29,17 @@ export const positionOf = (words, name, where) => {
   return position;
 };
 
-const CONTEXT = 2;
+const NEIGHBOURS = [-2, -1, 0, 1, 2];
+const SELF_CONTAINED_LINE = 3;
 
 /**
  * A key for each word of a verse that is the same wherever the word recurs among the same neighbours,
- * so that a refrain is settled once.
+ * so that a refrain is settled once. Only a very short line looks beyond its own ends.
  */
-export const contextKeys = (words) =>
-  words.map((_, at) =>
-    Array.from({ length: 2 * CONTEXT + 1 }, (__, step) => words[at - CONTEXT + step]?.form ?? '').join(' '),
-  );
+export const contextKeys = (words, lines) =>
+  words.map(({ line }, at) => {
+    const isShort = lines[line].words.length < SELF_CONTAINED_LINE;
+    return NEIGHBOURS.map((offset) => words[at + offset])
+      .map((word) => (word && (isShort || word.line === line) ? word.form : ''))
+      .join(' ');
+  });
