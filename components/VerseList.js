@@ -10,12 +10,12 @@ const SLIVER = 24;
 const keyOf = ({ id }) => id;
 
 /**
- * The verses of a section, opened with the one at `topIndex.current` on top. A new `look.key` needs a new list:
+ * The verses of a section, opened with the one at `topIndexRef.current` on top. A new `look.key` needs a new list:
  * the heights that this one has measured would all be wrong.
  */
-const VerseList = ({ ref, verses, look, glossary, actions, topIndex, onScrolled, ending }) => {
+const VerseList = ({ ref, verses, look, glossary, actions, topIndexRef, onScrolled, ending }) => {
   const list = useRef(null);
-  const [firstIndex] = useState(() => topIndex.current);
+  const [firstIndex] = useState(() => topIndexRef.current);
   const { height } = useWindowDimensions();
 
   useImperativeHandle(ref, () => ({
@@ -44,7 +44,7 @@ const VerseList = ({ ref, verses, look, glossary, actions, topIndex, onScrolled,
   const followScroll = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
     if (layoutMeasurement.height === 0) return;
     const endOf = (index) => list.current.getLayout(index).y + list.current.getLayout(index).height;
-    let index = topIndex.current;
+    let index = topIndexRef.current;
     while (index > 0 && endOf(index - 1) > contentOffset.y + SLIVER) index -= 1;
     while (index < verses.length - 1 && endOf(index) <= contentOffset.y + SLIVER) index += 1;
     onScrolled(index);

@@ -43,7 +43,8 @@ const Word = memo(function Word({
 
 /** One metrical line of a verse, in script or transliteration. `selection` is the marked word, if it is here. */
 const WordLine = ({ verseId, line, words, look, actions, selection }) => (
-  <View style={[line === 'script' ? styles.rightToLeft : styles.leftToRight, look.wordSpacing[line]]}>
+  <View style={[line === 'script' ? styles.rightToLeft : styles.leftToRight, look.lineStyles[line].row]}>
+    <View style={look.lineStyles[line].outdent} />
     {words.map((word, at) => (
       <Word
         key={at}

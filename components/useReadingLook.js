@@ -29,7 +29,13 @@ export const useReadingLook = () => {
     const isWide = count > 1 && sideBySide >= NARROWEST_COLUMN * size * fontScale;
     const pageWidth = Math.min(width, isWide ? WIDEST_PAGE : COLUMN.maxWidth) - 2 * MARGIN;
     const glossedLine = lines.at(-1);
-    const spacing = (line) => ({ columnGap: size * (wordByWord && line === glossedLine ? 0.7 : 0.27) });
+    const gapOf = (line) => size * (wordByWord && line === glossedLine ? 0.7 : 0.27);
+    // A hanging indent tells a wrapped line from the next metrical line. A spacer pulls the first word out.
+    const lineStyles = (line, side) =>
+      StyleSheet.create({
+        row: { columnGap: gapOf(line), [`padding${side}`]: size },
+        outdent: { [`margin${side}`]: -size - gapOf(line) },
+      });
     return {
       key: [width, fontScale, fontStep, lines, showEnglish, wordByWord, easySpelling].join(),
       width,
@@ -42,8 +48,8 @@ export const useReadingLook = () => {
       gutter: GUTTER,
       columnWidth: sideBySide,
       // In unscaled points, as font sizes are.
-      wordRoom: (isWide ? sideBySide : pageWidth) / fontScale,
-      wordSpacing: StyleSheet.create({ script: spacing('script'), translit: spacing('translit') }),
+      wordRoom: ((isWide ? sideBySide : pageWidth) - size) / fontScale,
+      lineStyles: { script: lineStyles('script', 'Right'), translit: lineStyles('translit', 'Left') },
       ...StyleSheet.create({
         page: { width: pageWidth, alignSelf: 'center' },
         script: { ...type.script, color: colors.text },

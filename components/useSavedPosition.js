@@ -7,21 +7,22 @@ import { useStore } from '../storage/hooks.js';
 
 const AFTER_SCROLLING_MS = 1000;
 
-/** Saves the top verse while the Reader is in front. Returns what to call on each scroll. */
-export const useSavedPosition = (section, topIndex) => {
+/** Saves the top verse while the Reader is in front. Returns what to call with the top index on each scroll. */
+export const useSavedPosition = (section, topIndexRef) => {
   const store = useStore();
-  const save = useCallback(
-    () =>
+  const saveVerse = useCallback(
+    (index) =>
       savePosition(store, {
         sectionId: section.id,
-        verseId: `${section.textId}.${section.verseNumbers[topIndex.current]}`,
+        verseId: `${section.textId}.${section.verseNumbers[index]}`,
       }),
-    [store, section, topIndex],
+    [store, section],
   );
-  const saveSoon = useDebouncedCallback(save, AFTER_SCROLLING_MS);
+  const saveSoon = useDebouncedCallback(saveVerse, AFTER_SCROLLING_MS);
 
   useFocusEffect(
     useCallback(() => {
+      const save = () => saveVerse(topIndexRef.current);
       save();
       const subscription = AppState.addEventListener('change', (state) => state !== 'active' && save());
       return () => {
@@ -29,7 +30,7 @@ export const useSavedPosition = (section, topIndex) => {
         if (saveSoon.isPending()) save();
         saveSoon.cancel();
       };
-    }, [save, saveSoon]),
+    }, [saveVerse, saveSoon, topIndexRef]),
   );
   return saveSoon;
 };

@@ -24,8 +24,8 @@ const SectionReader = ({ section, firstIndex, highlight }) => {
   const { verses, glossary } = useSection(section.id);
   const frame = useRef(null);
   const list = useRef(null);
-  const topIndex = useRef(firstIndex);
-  const saveSoon = useSavedPosition(section, topIndex);
+  const topIndexRef = useRef(firstIndex);
+  const saveSoon = useSavedPosition(section, topIndexRef);
   const verseActions = useSheet();
   const { selection, room, actions } = useWordSelection({
     frame,
@@ -46,8 +46,8 @@ const SectionReader = ({ section, firstIndex, highlight }) => {
 
   const onScrolled = useCallback(
     (index) => {
-      topIndex.current = index;
-      saveSoon();
+      topIndexRef.current = index;
+      saveSoon(index);
       actions.scrolled();
     },
     [saveSoon, actions],
@@ -91,7 +91,7 @@ const SectionReader = ({ section, firstIndex, highlight }) => {
                   look={look}
                   glossary={look.wordByWord ? glossary : null}
                   actions={actions}
-                  topIndex={topIndex}
+                  topIndexRef={topIndexRef}
                   onScrolled={onScrolled}
                   ending={ending}
                 />
