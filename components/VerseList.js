@@ -15,6 +15,7 @@ const keyOf = ({ id }) => id;
  */
 const VerseList = ({ ref, verses, look, glossary, actions, topIndexRef, onScrolled, ending }) => {
   const list = useRef(null);
+  // eslint-disable-next-line react-hooks/refs -- Read once, on mounting. As state, every scroll would redraw the page.
   const [firstIndex] = useState(() => topIndexRef.current);
   const { height } = useWindowDimensions();
 

@@ -8,11 +8,18 @@ const OWN_SCROLL_MS = 300;
  * The marked word of the Reader and the room around it. `frame` is the view that holds the list.
  * A selection with a `line` was tapped there, and has a popover; one without is only highlighted.
  */
-export const useWordSelection = ({ frame, list, initial, onOpenActions }) => {
+export const useWordSelection = ({ frame, list, layoutKey, initial, onOpenActions }) => {
   const [selection, setSelection] = useState(initial);
   const [room, setRoom] = useState(null);
   const wasHeld = useRef(false);
   const ownScrollUntil = useRef(0);
+
+  // A list that is being laid out anew can't say where its words are.
+  const [selectedLayout, setSelectedLayout] = useState(layoutKey);
+  if (selectedLayout !== layoutKey) {
+    setSelectedLayout(layoutKey);
+    if (selection?.line) setSelection(null);
+  }
 
   const actions = useMemo(() => {
     const close = () => setSelection((current) => (current?.line ? null : current));

@@ -30,6 +30,7 @@ const SectionReader = ({ section, firstIndex, highlight }) => {
   const { selection, room, actions } = useWordSelection({
     frame,
     list,
+    layoutKey: look.key,
     initial: highlight,
     onOpenActions: verseActions.open,
   });

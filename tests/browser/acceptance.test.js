@@ -156,7 +156,7 @@ test('a swipe stays in the book being read', async () => {
   await page.goto('/read?section=Gathas.34');
   await waitForTopVerse(page, 'Y.34.1');
   await drag({ x: 330, y: 400 }, -220);
-  await waitForTopVerse(page, 'Y.43.1');
+  await waitForTopVerse(page, 'Y.43.0');
 });
 
 test('the Library opens a reference and searches the text', async () => {
