@@ -22,8 +22,11 @@ export const listBookmarks = (records) =>
 export const addBookmark = (store, bookmark) =>
   store.update([bookmarkKey(bookmark)], (stored) => stored ?? bookmark);
 
-export const removeBookmarks = (store, bookmarks) =>
-  store.update(bookmarks.map(bookmarkKey), () => undefined);
+/** Removes just these. A stored bookmark on the same target that could not be read earlier stays. */
+export const removeBookmarks = (store, bookmarks) => {
+  const ids = new Set(bookmarks.map(({ id }) => id));
+  return store.update(bookmarks.map(bookmarkKey), (stored) => (ids.has(stored?.id) ? undefined : stored));
+};
 
 export const changeNote = (store, bookmark, note) => {
   if (noteLength(note) > MAX_NOTE_LENGTH)

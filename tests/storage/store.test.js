@@ -138,3 +138,15 @@ test('1,000 bookmarks with full notes come back, each in a small value', async (
   assert.ok([...backend.texts.values()].every((text) => Buffer.byteLength(text) < 4096));
   assert.throws(() => changeNote(store, bookmarks[0], `${note}a`), RangeError);
 });
+
+test('starring and unstarring a verse spares its stored bookmark that could not be read', async () => {
+  const backend = createMapBackend(SAMPLE);
+  backend.failing.add('get');
+  const store = await open(backend);
+  const fresh = bookmark(JSON.parse(SAMPLE[NOTED_KEY]).value.targetId);
+  await addBookmark(store, fresh);
+  await removeBookmarks(store, [fresh]);
+  backend.failing.clear();
+  await rememberSearch(store, 'water');
+  assert.equal((await reopened(backend)).get(NOTED_KEY).note, 'Learn 𐬀 first');
+});
