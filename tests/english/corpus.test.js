@@ -43,7 +43,7 @@ describe('the English of the whole corpus', { skip: !sourcesOnDisk && 'the sourc
     );
   });
 
-  test("the stanzas of the Gathas are Bartholomae's, with nothing added", () => {
+  test("the stanzas of the Gathas are Bartholomae's, with only the lost last clause of Y 50.7 added", () => {
     const stanzas = [...readEditions(sourcesOnDisk)].filter(
       ([, { translator }]) => translator === 'bartholomae',
     );
@@ -53,7 +53,7 @@ describe('the English of the whole corpus', { skip: !sourcesOnDisk && 'the sourc
       stanzas
         .filter(([id]) => byId.get(id).englishSource !== 'bartholomae' || byId.get(id).englishAlso.length > 0)
         .map(([id]) => id),
-      [],
+      ['Y.50.7'],
     );
   });
 

@@ -51,7 +51,7 @@ test('a failed write is reported and keeps the state, and the next good write sa
   const store = await open(backend, onSaveFailed);
   backend.failing.add('set').add('remove');
   await addBookmark(store, bookmark('Y30.1'));
-  await removeBookmarks(store, [{ kind: 'word', targetId: 'za1' }]);
+  await removeBookmarks(store, [store.records().get('bookmark:word:za1')]);
   assert.equal(onSaveFailed.mock.callCount(), 2);
   assert.deepEqual(
     listBookmarks(store.records()).map(({ targetId }) => targetId),
