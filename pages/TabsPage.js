@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon.js';
 import Type from '../components/Type.js';
@@ -34,6 +35,7 @@ const TabsPage = () => {
         tone={toneOf(focused)}
         numberOfLines={1}
         maxFontSizeMultiplier={CHROME_FONT_SCALE}
+        style={styles.label}
       >
         {name}
       </Type>
@@ -48,5 +50,9 @@ const TabsPage = () => {
     </Tab.Navigator>
   );
 };
+
+const styles = StyleSheet.create({
+  label: { fontSize: 12 },
+});
 
 export default TabsPage;
