@@ -1,6 +1,6 @@
 const MAX_ALTERNATIVES = 4;
 
-export const wordsOfLine = (text) => text.split(/\s/);
+export const formsOfVerse = (text) => text.split(/\s/);
 
 /** Answers a tap on any word of a section from memory. */
 export const createGlossary = (verses, { words, readings, entries }) => {
@@ -10,7 +10,7 @@ export const createGlossary = (verses, { words, readings, entries }) => {
   let wordCount = 0;
   for (const { id, translit } of verses) {
     firstWordOf.set(id, wordCount);
-    wordCount += wordsOfLine(translit).length;
+    wordCount += formsOfVerse(translit).length;
   }
 
   const readingOf = (verse, position) => readingAt.get(words[firstWordOf.get(verse.id) + position]);
@@ -39,7 +39,7 @@ export const createGlossary = (verses, { words, readings, entries }) => {
     explain: (verse, position) => {
       const reading = readingOf(verse, position);
       const entry = entryOf.get(reading.entryId) ?? null;
-      const forms = wordsOfLine(verse.translit);
+      const forms = formsOfVerse(verse.translit);
       const sense = senseOf(reading);
       return {
         form: forms[position],

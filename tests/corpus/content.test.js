@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createGlossary, wordsOfLine } from '../../corpus/glossary.js';
+import { createGlossary, formsOfVerse } from '../../corpus/glossary.js';
 import { openRepository } from '../../corpus/repository.js';
 import { openDatabaseCopy } from '../support/database.js';
 
@@ -67,7 +67,7 @@ for (const sectionId of ['Y.28', 'Yt.13']) {
     const verses = await corpus.getVerses(sectionId);
     const glossary = createGlossary(verses, await corpus.getAnalysis(sectionId));
     const explained = verses.flatMap((verse) =>
-      wordsOfLine(verse.translit).map((_, position) => {
+      formsOfVerse(verse.translit).map((_, position) => {
         const { form, entry, parse, isPazand } = glossary.explain(verse, position);
         if (entry) assert.ok(glossary.shortGloss(verse, position), `${form} in ${verse.id} has no gloss`);
         return { verseId: verse.id, form, entryId: entry?.id ?? null, parse, isPazand };
